@@ -1,0 +1,34 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { fonts, palettes, wash } from '../constants/theme';
+
+/** Paper's theme in our tokens. It also carries the `palette`, for the parts that we draw. */
+export function createPaperTheme(scheme, reducesMotion) {
+  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const palette = palettes[scheme];
+  const opposite = palettes[scheme === 'dark' ? 'light' : 'dark'];
+  return {
+    ...base,
+    palette,
+    animation: { scale: reducesMotion ? 0 : 1 },
+    fonts: configureFonts({
+      config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...base.colors,
+      primary: palette.primary,
+      onPrimary: palette.onPrimary,
+      secondaryContainer: wash(palette.primary),
+      onSecondaryContainer: palette.primary,
+      background: palette.page,
+      surface: palette.surface,
+      onSurface: palette.text,
+      onSurfaceVariant: palette.muted,
+      outline: palette.outline,
+      error: palette.error,
+      backdrop: palette.backdrop,
+      inverseSurface: opposite.surface,
+      inverseOnSurface: opposite.text,
+      inversePrimary: opposite.primary,
+    },
+  };
+}
