@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useServices, useSettings } from '../hooks/useCore';
 import { createPaperTheme } from './paperTheme';
@@ -22,7 +22,8 @@ export default function LookProvider({ children }) {
   return (
     <PaperProvider theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      {children}
+      {/* PaperProvider resets the theme's animation scale, and this puts it back. */}
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
     </PaperProvider>
   );
 }

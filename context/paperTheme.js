@@ -1,20 +1,21 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Both schemes start from DefaultTheme. Importing MD3DarkTheme would bundle the whole of Paper.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { fonts, palettes, wash } from '../constants/theme';
 
 /** Paper's theme in our tokens. It also carries the `palette`, for the parts that we draw. */
 export function createPaperTheme(scheme, reducesMotion) {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const palette = palettes[scheme];
   const opposite = palettes[scheme === 'dark' ? 'light' : 'dark'];
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     palette,
     animation: { scale: reducesMotion ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       secondaryContainer: wash(palette.primary),
@@ -23,6 +24,8 @@ export function createPaperTheme(scheme, reducesMotion) {
       surface: palette.surface,
       onSurface: palette.text,
       onSurfaceVariant: palette.muted,
+      surfaceDisabled: palette.hairline,
+      onSurfaceDisabled: palette.muted,
       outline: palette.outline,
       error: palette.error,
       backdrop: palette.backdrop,

@@ -77,9 +77,11 @@ export function lastVisitSentence(format, lastVisit, today) {
 export function contentsLines({ t }, { members, activities, sessions }) {
   if (members.length === 0) return [t('counts.nothing')];
   return [
-    members.map(({ name }) => name).join(', '),
     joinFacts(
       t('counts.members', { count: members.length }),
+      members.map(({ name }) => name).join(', '),
+    ),
+    joinFacts(
       t('counts.activities', { count: activities.length }),
       t('counts.sessions', { count: sessions.length }),
     ),

@@ -1,51 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { enlargeText, findCutAmounts } from './inPage.mjs';
 
 const NOW = new Date('2027-01-21T16:05:00Z');
 const DEV_STRIP_HEIGHT = 28;
 const FIRST_BUNDLE_MS = 300_000;
 const ANIMATION_MS = 450;
-
-/** A browser has no text-size setting that the app can read, so this enlarges the text in place. */
-function enlargeText(scale) {
-  const reactProps = (element) => {
-    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    const props = {};
-    for (let level = 0; fiber && level < 4; level += 1, fiber = fiber.return) {
-      Object.assign(props, fiber.memoizedProps);
-    }
-    return props;
-  };
-  for (const element of document.querySelectorAll('[dir=auto]:not([data-enlarged])')) {
-    const { allowFontScaling, maxFontSizeMultiplier = scale } = reactProps(element);
-    const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-    if (allowFontScaling === false || !fontFamily.includes('Inter')) continue;
-    const factor = Math.min(scale, maxFontSizeMultiplier);
-    element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
-    element.dataset.enlarged = 'yes';
-  }
-}
-
-/** The amounts that are cut short, broken across lines or pushed off the screen. */
-function findCutAmounts() {
-  const cut = [];
-  const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
-  while (texts.nextNode()) {
-    const node = texts.currentNode;
-    if (node.parentElement.closest('[aria-hidden=true]')) continue;
-    const box = node.parentElement.getBoundingClientRect();
-    for (const { 0: amount, index } of node.data.matchAll(/£[\d,.]*\d|\d[\d,.]*\u00a0£/g)) {
-      const range = new Range();
-      range.setStart(node, index);
-      range.setEnd(node, index + amount.length);
-      const [first, ...others] = range.getClientRects();
-      const isOutside =
-        first.right > Math.min(box.right, innerWidth) + 1 || first.top >= box.bottom;
-      if (isOutside || others.some(({ top }) => top !== first.top)) cut.push(node.data);
-    }
-  }
-  return cut;
-}
 
 /** Opens the preview as one phone, and gives the few things that a walk does on it. */
 export async function openPhone(

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Sheet from '../../../components/sheets/Sheet';
 import { noticesFor } from '../../../domain/notices';
 import { useHousehold, useNow } from '../../../hooks/useCore';
 import DecisionCard from './DecisionCard';
 import NoticeRow from './NoticeRow';
-import { useHasRoomForCard } from './useHasRoomForCard';
+import { useRoomForCard } from './useRoomForCard';
 
 /** The most pressing notice, with a button that opens them all. */
 export default function Notices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const notices = noticesFor(useHousehold(), useNow());
-  const hasRoomForCard = useHasRoomForCard();
+  const { hasRoom, onCardLayout } = useRoomForCard();
   const [showsAll, setShowsAll] = useState(false);
 
   if (notices.length === 0) {
@@ -30,7 +31,6 @@ export default function Notices() {
   }
 
   const [first, ...rest] = notices;
-  const First = first.kind === 'decision' && hasRoomForCard ? DecisionCard : NoticeRow;
   const more = rest.length > 0 && (
     <Button
       small
@@ -42,7 +42,13 @@ export default function Notices() {
 
   return (
     <>
-      <First notice={first} onOpen={open} more={more} />
+      {first.kind === 'decision' && hasRoom ? (
+        <View onLayout={onCardLayout}>
+          <DecisionCard notice={first} onOpen={open} more={more} />
+        </View>
+      ) : (
+        <NoticeRow notice={first} onOpen={open} more={more} />
+      )}
       {showsAll && (
         <Sheet title={t('notices.title')} onClose={() => setShowsAll(false)}>
           {notices.map((notice) =>

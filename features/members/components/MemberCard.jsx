@@ -24,7 +24,7 @@ export default function MemberCard({ member }) {
       <SwipeChoices choices={[edit, remove]} about={member.name}>
         <Card>
           <Row
-            leading={<MemberDisc member={member} size={48} />}
+            leading={<MemberDisc member={member} size={40} />}
             label={member.name}
             details={[
               t('counts.activeActivities', { count: active.length }),

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import MemberDisc from '../../../components/members/MemberDisc';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Section from '../../../components/Section';
@@ -29,7 +28,6 @@ export default function LowUse() {
     return (
       <Row
         key={activity.id}
-        leading={<MemberDisc member={member} />}
         label={activity.name}
         value={format.percent(recent.attended, recent.total)}
         details={[

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Text from '../../../../components/Text';
 import Touchable from '../../../../components/Touchable';
 import { LIMITED_TEXT_SCALE, radius, space } from '../../../../constants/theme';
@@ -7,10 +7,14 @@ import { useSettings } from '../../../../hooks/useCore';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePalette } from '../../../../hooks/usePalette';
 
+// Any narrower and seven full-size targets do not fit on one line, so they go four to a line.
+const ONE_LINE_WIDTH = 360;
+
 export default function WeekdayToggles({ value, onChange }) {
   const format = useFormat();
   const palette = usePalette();
   const { weekStart } = useSettings();
+  const width = useWindowDimensions().width >= ONE_LINE_WIDTH ? '14.28%' : '25%';
 
   function toggleFor(weekday) {
     const isOn = value.includes(weekday);
@@ -25,7 +29,7 @@ export default function WeekdayToggles({ value, onChange }) {
         role="checkbox"
         label={format.weekday(weekday)}
         state={{ checked: isOn }}
-        style={styles.toggle}
+        style={[styles.toggle, { width }]}
         onPress={() => onChange(toggled)}
       >
         <View style={[styles.disc, colours]}>
@@ -45,9 +49,8 @@ export default function WeekdayToggles({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  // The margin lets seven full-size targets fit on one line at 360 wide.
   week: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
-  toggle: { width: '14.28%', alignItems: 'center', justifyContent: 'center' },
+  toggle: { alignItems: 'center', justifyContent: 'center' },
   disc: {
     width: 44,
     height: 44,
