@@ -100,13 +100,23 @@ export function createHouseholdStore({ services, enqueue, plan }) {
     await keepSafetyCopyFresh();
   }
 
+  // An erase removes the copy first, so empty storage beside a copy has lost its data.
+  async function openEmptyStorage() {
+    try {
+      const copy = await safetyCopy.find();
+      if (copy) state.setState({ status: 'emptied', safetyCopy: copy });
+      else showSettled(freshHousehold());
+    } catch {
+      state.setState({ status: 'unreadable' });
+    }
+  }
+
   async function load() {
     const { status, household } = await disk.read();
     if (status === 'ready') return showSettled(household);
-    const copy = status === 'empty' || status === 'corrupt' ? await safetyCopy.find() : null;
-    if (status === 'empty' && !copy) return showSettled(freshHousehold());
-    // An erase removes the copy first, so empty storage beside a copy has lost its data.
-    state.setState({ status: status === 'empty' ? 'emptied' : status, safetyCopy: copy });
+    if (status === 'empty') return openEmptyStorage();
+    const copy = status === 'corrupt' ? await safetyCopy.find().catch(() => null) : null;
+    state.setState({ status, safetyCopy: copy });
   }
 
   async function importHousehold(lists) {

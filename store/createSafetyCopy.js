@@ -3,6 +3,15 @@ import { checkImport } from '../domain/checkImport';
 import { toDay } from '../domain/days';
 import { orRefuse } from '../domain/Refusal';
 
+function soundListsIn(text) {
+  try {
+    const lists = readBackupText(text);
+    return checkImport(lists).members.length > 0 ? lists : null;
+  } catch {
+    return null;
+  }
+}
+
 /** One copy of good data in the app's cache folder, in the format of a backup. */
 export function createSafetyCopy({ files, clock }) {
   // Set while the copy on disk may still hold something that has been deleted.
@@ -19,13 +28,6 @@ export function createSafetyCopy({ files, clock }) {
     if (isStale || !isFromToday) await write(household);
   }
 
-  async function read() {
-    const savedAt = await files.safetyCopySavedAt();
-    if (!savedAt) return null;
-    const lists = readBackupText(await files.readSafetyCopy());
-    return checkImport(lists).members.length > 0 ? { savedAt, lists } : null;
-  }
-
   return {
     write,
 
@@ -37,7 +39,11 @@ export function createSafetyCopy({ files, clock }) {
     },
 
     /** `{ savedAt, lists }`, or null when there is no sound copy with anybody in it. */
-    find: () => read().catch(() => null),
+    async find() {
+      const savedAt = await files.safetyCopySavedAt();
+      const lists = savedAt && soundListsIn(await files.readSafetyCopy());
+      return lists && { savedAt, lists };
+    },
 
     remove: () => orRefuse('eraseFailed', () => files.clearCache()),
   };
