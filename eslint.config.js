@@ -106,7 +106,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: TEST_FILES,
+    languageOptions: { globals: { ...globals.jest, ...globals.node, travelTo: 'readonly' } },
+  },
   {
     files: ['**/*.config.js', '**/*.mjs', 'plugins/**'],
     languageOptions: { globals: globals.node },

@@ -64,3 +64,17 @@ export const completeLists = ({ settings, ...lists } = {}) => ({
 
 /** A household as the domain holds it. Its one member is Mia, unless `members` says otherwise. */
 export const aHousehold = (lists) => fromLists(completeLists({ members: [aMember()], ...lists }));
+
+/** Swimming on Tuesdays at 17:00. */
+export const aWeeklyActivity = (fields) => anActivity({ schedule: [aSlot()], ...fields });
+
+/** Swimming billed monthly from 20 Jan 2027, with a reminder two days before at 09:00. */
+export const aRemindedActivity = (fields) =>
+  anActivity({ nextBillingDate: '2027-01-20', reminderEnabled: true, ...fields });
+
+export const leo = aMember({ id: 'leo', name: 'Leo', colour: '#277800', sortOrder: 1 });
+
+export const someMembers = (count) =>
+  Array.from({ length: count }, (_, index) =>
+    aMember({ id: `member-${index}`, name: `Member ${index}`, sortOrder: index }),
+  );
