@@ -6,7 +6,12 @@ export default function Section({ title, value, note, children }) {
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
-        <Text variant="heading" accessibilityRole="header" style={styles.title}>
+        <Text
+          variant="heading"
+          accessibilityRole="header"
+          accessibilityLabel={value && `${title}, ${value}`}
+          style={styles.title}
+        >
           {title}
         </Text>
         {value ? (

@@ -78,9 +78,9 @@ export function createCore(services) {
         appState.onForeground(onForeground),
         notifier.onFired(() => Promise.all([onTick(), reminders.reschedule()])),
       ];
-      // The cache comes first, so a lapsed plan is known before anything can be edited.
-      enqueue(plan.loadCache);
       store.load();
+      // In the queue, so a lapsed plan is known before any edit has its turn.
+      enqueue(plan.loadCache);
       return () => stops.forEach((stop) => stop());
     },
 

@@ -49,7 +49,10 @@ export function createPlan({ services: { entitlements, storage, clock }, enqueue
     async loadCache() {
       try {
         const cached = JSON.parse(await storage.getItem(ENTITLEMENT_KEY));
-        state.setState({ entitlement: v.parse(entitlementSchema, cached) });
+        // The store itself may have answered by now.
+        state.setState(({ entitlement }) => ({
+          entitlement: entitlement ?? v.parse(entitlementSchema, cached),
+        }));
       } catch {
         // A missing or bad cache is the same as no answer yet.
       }
