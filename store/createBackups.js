@@ -2,7 +2,7 @@ import { MAX_BACKUP_BYTES } from '../constants/limits';
 import { backupFileName, readBackupText, toBackupText } from '../domain/backupFile';
 import { changeSettings } from '../domain/household';
 import { orRefuse, Refusal } from '../domain/Refusal';
-import { previewImport } from './createHouseholdStore';
+import { admitImport } from './admitImport';
 
 /** The ways a whole household leaves the app, comes back or is erased. */
 export function createBackups({ services: { files, clock }, store, reminders }) {
@@ -11,10 +11,8 @@ export function createBackups({ services: { files, clock }, store, reminders }) 
     async backUp() {
       const now = clock.now();
       const stamp = { lastBackupAt: now.toISOString() };
-      // Also waits for any change that is still in the queue.
-      await store.keepUp();
       const name = backupFileName(now);
-      const text = toBackupText(changeSettings(store.state.getState().household, stamp));
+      const text = toBackupText(changeSettings(await store.readStored(), stamp));
       const savedAs = await orRefuse('backupFailed', () => files.saveBackup({ name, text }));
       // The file is safe even if its date cannot be noted.
       if (savedAs) await store.actions.changeSettings(stamp).catch(() => {});
@@ -27,7 +25,7 @@ export function createBackups({ services: { files, clock }, store, reminders }) 
       if (!file) return null;
       if (file.size > MAX_BACKUP_BYTES) throw new Refusal('fileTooLarge');
       const lists = readBackupText(await orRefuse('fileNotText', () => file.readText()));
-      previewImport(lists);
+      admitImport(lists, clock.now());
       return lists;
     },
 

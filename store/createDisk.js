@@ -1,3 +1,4 @@
+import { dropOrphans } from '../domain/household';
 import { orRefuse } from '../domain/Refusal';
 import { SCHEMA_VERSION } from '../domain/schema';
 import {
@@ -59,7 +60,8 @@ export function createDisk(storage) {
   }
 
   return {
-    hasHousehold: () => landed !== null,
+    /** The household as it is stored, or null. */
+    stored: () => landed && dropOrphans(landed),
 
     /** `status` is ready (with the `household`), empty, unreadable, corrupt or newer. */
     async read() {

@@ -1,25 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { withNotificationIds } from '../domain/activities';
-import { checkImport } from '../domain/checkImport';
 import { toMoment } from '../domain/days';
 import { emptyHousehold } from '../domain/household';
 import { Refusal } from '../domain/Refusal';
 import { settle } from '../domain/settle';
 import { ALWAYS_ALLOWED, DELETES, EDITS } from './actions';
+import { admitImport } from './admitImport';
 import { changedCollections, createDisk, encodeAll } from './createDisk';
 import { createSafetyCopy } from './createSafetyCopy';
-import { COLLECTIONS } from './storedFormat';
-
-/** The household that importing these lists would give. Refuses them as the import would. */
-export function previewImport(lists) {
-  const household = checkImport(lists);
-  try {
-    encodeAll(household, COLLECTIONS);
-  } catch {
-    throw new Refusal('importTooLarge');
-  }
-  return household;
-}
 
 /**
  * Holds the household, and is the only way to change it. Each change waits its turn in the queue,
@@ -90,7 +78,7 @@ export function createHouseholdStore({ services, enqueue, plan }) {
   }
 
   async function keepSafetyCopyFresh() {
-    if (disk.hasHousehold()) await safetyCopy.keepFresh(current());
+    if (disk.stored()) await safetyCopy.keepFresh(disk.stored());
   }
 
   async function keepUp() {
@@ -122,8 +110,8 @@ export function createHouseholdStore({ services, enqueue, plan }) {
   async function importHousehold(lists) {
     // Recovering from lost or corrupt data never needs a plan.
     if (isReady()) plan.requireActive();
-    const household = previewImport(lists);
-    if (disk.hasHousehold()) await safetyCopy.write(current());
+    const household = admitImport(lists, clock.now());
+    if (disk.stored()) await safetyCopy.write(disk.stored());
     await disk.replace(household);
     showSettled(household);
     await disk.catchUp(current());
@@ -159,6 +147,8 @@ export function createHouseholdStore({ services, enqueue, plan }) {
       ...actionsFor(ALWAYS_ALLOWED, commit),
     },
     load: queued(load),
+    /** For a copy. It leaves out any automatic misses that did not fit, so it can be restored. */
+    readStored: queued(() => disk.stored() ?? current()),
     /** Does what the passing of time calls for: automatic misses and the daily safety copy. */
     keepUp: queued(keepUp),
     importHousehold: queued(importHousehold),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { generatedFamily } from '../../dev/samples/generatedFamily';
 import { anyHousehold } from '../anyHousehold';
 import {

@@ -42,12 +42,29 @@ test('a change that would not fit is refused before anything is written', async 
   expect([refusal.code, phone.storage.writes]).toEqual(['storageFull', []]);
 });
 
+test('a small import that would bring millions of automatic misses is refused', async () => {
+  const activities = Array.from({ length: 200 }, (_, index) =>
+    anActivity({ id: `activity-${index}`, startDate: '2000-01-01', schedule: threeTimesADay }),
+  );
+  const phone = await phoneWith();
+  await expect(
+    phone.core.backups.restore(completeLists({ members: [aMember()], activities })),
+  ).rejects.toThrow('importTooLarge');
+});
+
 describe('when automatic misses have outgrown storage', () => {
   const overfullPhone = () => phoneWith(familyOf(18_000), '2031-01-10');
 
   test('the app opens, and no stored value passes 2,000,000 bytes', async () => {
     const phone = await overfullPhone();
     expect([phone.state.status, largestValue(phone) <= 2_000_000]).toEqual(['ready', true]);
+  });
+
+  test('a backup can still be restored', async () => {
+    const { core, files } = await overfullPhone();
+    await core.backups.backUp();
+    files.nextPick = files.saved[0].text;
+    expect((await core.backups.pick()).sessions).toHaveLength(18_000);
   });
 
   test('deleting activities makes room for check-ins again', async () => {

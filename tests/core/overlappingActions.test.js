@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkImport } from '../../domain/checkImport';
 import { addDays, lastDays, toDay } from '../../domain/days';
 import { toLists } from '../../domain/household';
