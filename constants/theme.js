@@ -3,6 +3,8 @@ export const palettes = {
     page: '#FDFBFD',
     surface: '#FFFFFF',
     inset: '#F5F5F5',
+    // The primary wash made solid, for Paper's controls, whose ground iOS paints twice.
+    tint: '#F0E8FB',
     text: '#1E293B',
     secondary: '#475569',
     muted: '#637185',
@@ -20,6 +22,7 @@ export const palettes = {
     page: '#0F071A',
     surface: '#1A1A2E',
     inset: '#16213E',
+    tint: '#2A2447',
     text: '#F1F5F9',
     secondary: '#A1AFC4',
     muted: '#7D8CA0',

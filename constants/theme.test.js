@@ -28,6 +28,7 @@ function textPairs(palette) {
       pairsOn(ground, palette[ground], TEXT_TONES),
     ),
     ...['page', 'surface'].flatMap(onWashes),
+    ...pairsOn('tint', palette.tint, ['primary']),
     ...['primary', 'error', 'success'].flatMap((fill) =>
       pairsOn(fill, palette[fill], ['onPrimary']),
     ),

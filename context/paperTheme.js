@@ -1,6 +1,6 @@
 // Both schemes start from DefaultTheme. Importing MD3DarkTheme would bundle the whole of Paper.
 import { configureFonts, DefaultTheme } from 'react-native-paper';
-import { fonts, palettes, wash } from '../constants/theme';
+import { fonts, palettes } from '../constants/theme';
 
 /** Paper's theme in our tokens. It also carries the `palette`, for the parts that we draw. */
 export function createPaperTheme(scheme, reducesMotion) {
@@ -18,7 +18,7 @@ export function createPaperTheme(scheme, reducesMotion) {
       ...DefaultTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
-      secondaryContainer: wash(palette.primary),
+      secondaryContainer: palette.tint,
       onSecondaryContainer: palette.primary,
       background: palette.page,
       surface: palette.surface,

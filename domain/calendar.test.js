@@ -1,5 +1,5 @@
 // Holds the date rules to an independent implementation, which walks the calendar with Temporal.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
 import { anActivity, aRemindedActivity, aSlot } from '../tests/builders';
 import { renewalFrom } from './billing';

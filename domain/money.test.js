@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { anActivity } from '../tests/builders';
 import { aFormat } from '../tests/formats';
 import { CYCLE_NAMES } from './cycles';

@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { MAX_CURRENCY_SYMBOL } from '../constants/limits';
 import { LANGUAGES } from '../i18n/config';
 
 export const region = {
@@ -9,7 +10,7 @@ export const region = {
     return {
       language: spoken?.languageCode ?? 'en',
       regionCode: locales[0].regionCode,
-      currencySymbol: locales[0].currencySymbol || '$',
+      currencySymbol: locales[0].currencySymbol?.slice(0, MAX_CURRENCY_SYMBOL) || '$',
       uses24HourClock: getCalendars()[0].uses24hourClock,
     };
   },

@@ -9,7 +9,7 @@ import { aMember, at, completeLists } from './builders';
 import { BRITAIN } from './formats';
 
 /** AsyncStorage in memory. It lists its `writes`, and rejects those that `rejects` picks. */
-export class MemoryStorage {
+class MemoryStorage {
   values = new Map();
   writes = [];
   rejects = () => false;

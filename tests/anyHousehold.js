@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { swatches } from '../constants/theme';
 import { CYCLE_NAMES } from '../domain/cycles';
 import { addDays } from '../domain/days';

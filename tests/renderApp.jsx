@@ -1,4 +1,4 @@
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import App from '../App';
 import { createStandIns } from '../dev/createStandIns';
 import { fromLists } from '../domain/household';
@@ -32,7 +32,7 @@ export async function renderApp({ household, now = at('2027-01-10'), prepare } =
   await launch(services);
 
   async function relaunch() {
-    cleanup();
+    screen.unmount();
     await launch(services);
   }
   return { ...services, relaunch };

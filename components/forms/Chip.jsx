@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
-import { LIMITED_TEXT_SCALE, radius, size, textStyles, wash } from '../../constants/theme';
+import { LIMITED_TEXT_SCALE, radius, size, textStyles } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 import Icon from '../Icon';
 
@@ -10,7 +10,7 @@ const tick = () => <Icon icon={Check} tone="primary" size={16} strokeWidth={2.5}
 export default function Chip({ label, isSelected = false, leading, onPress }) {
   const palette = usePalette();
   const colours = isSelected
-    ? { backgroundColor: wash(palette.primary), borderColor: palette.primary }
+    ? { backgroundColor: palette.tint, borderColor: palette.primary }
     : { backgroundColor: palette.inset, borderColor: palette.hairline };
 
   return (

@@ -16,10 +16,8 @@ export default function TextField({ label, problem, hint, style, ...input }) {
         returnKeyType={input.multiline ? 'default' : 'done'}
         maxFontSizeMultiplier={2}
         outlineStyle={styles.outline}
-        style={[
-          input.multiline ? styles.severalLines : styles.oneLine,
-          { backgroundColor: palette.surface },
-        ]}
+        style={[!input.multiline && styles.oneLine, { backgroundColor: palette.surface }]}
+        contentStyle={input.multiline && styles.severalLines}
         {...input}
       />
     </Field>

@@ -3,6 +3,7 @@ import { useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Modal, useTheme } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../constants/theme';
 import { useLayers } from '../../hooks/useLayers';
 import IconButton from '../IconButton';
@@ -39,9 +40,17 @@ export default function SheetFrame({ title, onClose, footer, children }) {
   const { palette } = useTheme();
   const isCovered = useIsCovered();
   const rise = useRise();
+  // A number, because on iOS Paper wraps the sheet in a view that `flexShrink` does not reach.
+  const [room, setRoom] = useState(useSafeAreaFrame().height);
+  const maxHeight = room - useSafeAreaInsets().top - space.md;
 
   return (
-    <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
+    <View
+      aria-hidden={isCovered}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+    >
       <Modal
         visible
         onDismiss={onClose}
@@ -49,7 +58,7 @@ export default function SheetFrame({ title, onClose, footer, children }) {
         style={styles.fromBottom}
         contentContainerStyle={[
           styles.sheet,
-          { backgroundColor: palette.page, borderColor: palette.hairline },
+          { maxHeight, backgroundColor: palette.page, borderColor: palette.hairline },
           rise,
         ]}
       >
@@ -70,9 +79,8 @@ export default function SheetFrame({ title, onClose, footer, children }) {
 }
 
 const styles = StyleSheet.create({
-  fromBottom: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.md },
+  fromBottom: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     borderWidth: 1,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CYCLE_NAMES } from '../../domain/cycles';
 import { addDays, toDay } from '../../domain/days';
 import { buildFamily, weekly } from './buildFamily';

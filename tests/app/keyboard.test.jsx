@@ -53,3 +53,9 @@ describe.each(['a new activity', 'the member sheet'])('on %s', (place) => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 360 });
   });
 });
+
+test('a sheet is no taller than the room that the keyboard leaves', async () => {
+  await visit('the member sheet');
+  fireEvent(screen.getByTestId('modal'), 'layout', layout(300));
+  expect(screen.getByTestId('modal-surface')).toHaveStyle({ maxHeight: 284 });
+});

@@ -1,5 +1,5 @@
 import { format } from 'node:util';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 fc.configureGlobal({ seed: 2027, numRuns: 200 });
 
