@@ -26,8 +26,12 @@ const isRealDay = remembering(isOnCalendar);
 const isTime = remembering((text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text));
 const isWithinLimits = (day) => day >= limits.FIRST_DAY && day <= limits.LAST_DAY;
 const isId = (text) => typeof text === 'string' && text.length > 0 && text.length <= 64;
+const isDay = remembering((text) => isRealDay(text) && isWithinLimits(text));
+
+const TIME_AFTER_DAY =
+  /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-][01]\d:[0-5]\d)?$/;
 const isInstant = (text) =>
-  typeof text === 'string' && isRealDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
+  typeof text === 'string' && isRealDay(text.slice(0, 10)) && TIME_AFTER_DAY.test(text);
 
 const id = v.custom(isId);
 const time = v.custom(isTime);
@@ -175,7 +179,7 @@ const settings = v.object({
 /** The name of a session record's first bad field, or null. */
 function badSessionField(record) {
   if (!isId(record?.id)) return 'id';
-  if (!isRealDay(record.date) || !isWithinLimits(record.date)) return 'date';
+  if (!isDay(record.date)) return 'date';
   if (!isTime(record.startTime)) return 'startTime';
   if (!MARKS.includes(record.status)) return 'status';
   if (!isInstant(record.markedAt)) return 'markedAt';

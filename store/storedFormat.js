@@ -44,6 +44,12 @@ function historyText([activityId, records]) {
   return `[${JSON.stringify(activityId)},${historyTexts.get(records)}]`;
 }
 
+function readHistory([activityId, rows]) {
+  const records = rows.map(fromRow);
+  historyTexts.set(records, JSON.stringify(rows));
+  return [activityId, records];
+}
+
 /** Refuses a collection that could not be read back: one that is invalid, or too large. */
 export function encodeCollection(name, collection) {
   const text =
@@ -57,9 +63,6 @@ export function encodeCollection(name, collection) {
 /** Throws if the text is missing, does not parse or has the wrong shape. */
 export function decodeCollection(name, text) {
   const stored = JSON.parse(text);
-  const collection =
-    name === 'sessions'
-      ? new Map(stored.map(([activityId, rows]) => [activityId, rows.map(fromRow)]))
-      : stored;
+  const collection = name === 'sessions' ? new Map(stored.map(readHistory)) : stored;
   return v.parse(collectionSchemas[name], collection, { abortEarly: true });
 }
