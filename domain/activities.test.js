@@ -44,3 +44,9 @@ test('deleting an activity takes its records with it', () => {
       .size,
   ).toBe(0);
 });
+
+test('an activity that has not started cannot be ended', () => {
+  expect(
+    new Scenario('2026-12-20', aWeeklyActivity()).do(endActivity, 'swimming').activity.endDate,
+  ).toBeUndefined();
+});

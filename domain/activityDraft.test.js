@@ -1,4 +1,4 @@
-import { aRemindedActivity, aSlot } from '../tests/builders';
+import { aRemindedActivity, aSlot, at } from '../tests/builders';
 import { blankDraft, copyDraft, draftOf, readDraft } from './activityDraft';
 
 const TODAY = '2027-01-10';
@@ -82,3 +82,14 @@ test.each([
     startDate,
   );
 });
+
+test.each([
+  [TODAY, true],
+  ['2027-01-09', false],
+])(
+  'for an activity entered on %s, a new price is taken for a correction: %s',
+  (day, correctPrice) => {
+    const activity = aRemindedActivity({ createdAt: at(day).toISOString() });
+    expect(draftOf(activity, '40.00', TODAY).correctPrice).toBe(correctPrice);
+  },
+);

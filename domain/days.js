@@ -41,7 +41,11 @@ export const weekdaysFrom = (weekStart) => daysIn(weekOf(PLAIN_MONDAY, weekStart
 /** Falls back to the last day of a month that is too short. */
 export const addMonths = (day, count) => toDay(addMonthsToDate(toDate(day), count));
 
+const IN_EVERY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+
 export function isOnCalendar(text) {
+  // Launch checks every day of the history, and most need no calendar.
+  if (IN_EVERY_MONTH.test(text)) return true;
   const number = toDayNumber(text);
   return Number.isInteger(number) && fromDayNumber(number) === text;
 }

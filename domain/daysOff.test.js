@@ -82,3 +82,13 @@ test('a member’s days off go with the member', () => {
       .do(deleteMember, 'leo').household.daysOff,
   ).toEqual([]);
 });
+
+test('a 501st range is refused', () => {
+  const daysOff = Array.from({ length: 500 }, (_, index) => ({
+    id: `range-${index}`,
+    ...FIRST_WEEK,
+  }));
+  expect(() => new Scenario('2027-01-06', null, { daysOff }).do(addDaysOff, FIRST_WEEK)).toThrow(
+    'daysOffLimit',
+  );
+});

@@ -51,6 +51,15 @@ describe('“Keep it?”', () => {
     expect(unused('2027-02-20').do(decide, 'swimming').ask(needsDecision)).toBe(false);
   });
 
+  test('is not asked of a class whose last month was all days off', () => {
+    const daysOff = [{ id: 'break', from: '2027-01-06', to: '2027-02-28' }];
+    const swimming = new Scenario('2027-02-10', neverAttended(), {
+      sessions: [aRecord('2027-01-05')],
+      daysOff,
+    });
+    expect(swimming.ask(needsDecision)).toBe(false);
+  });
+
   test('is asked again for the renewal after the one that was kept', () => {
     expect(
       unused('2027-02-10').do(keepActivity, 'swimming').goTo('2027-03-10').ask(needsDecision),

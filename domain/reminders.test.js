@@ -69,6 +69,11 @@ describe('the nudge', () => {
     );
   });
 
+  test('is never in the past', () => {
+    const dueTomorrow = Array(64).fill(aRemindedActivity({ nextBillingDate: '2027-01-13' }));
+    expect(nudgeFor(...dueTomorrow)).toEqual(at('2027-02-10 09:00'));
+  });
+
   test('is not needed with no reminders', () => {
     expect(nudgeFor(aRemindedActivity({ reminderEnabled: false }))).toBeNull();
   });

@@ -104,6 +104,12 @@ test('going from every second week to every week makes no past misses', () => {
   ]);
 });
 
+test('moving to the other week of a fortnight makes no past misses', () => {
+  expect(
+    tuesdays('2027-01-20', { everyWeeks: 2 }).edit({ startDate: '2026-12-25' }).sessions(),
+  ).toEqual(['01-05 17:00 missed', '01-19 17:00 missed']);
+});
+
 describe('correcting from the start', () => {
   const oneAttended = () => tuesdays('2027-01-22').mark('2027-01-12', 'attended');
 

@@ -29,7 +29,7 @@ const isId = (text) => typeof text === 'string' && text.length > 0 && text.lengt
 const isDay = remembering((text) => isRealDay(text) && isWithinLimits(text));
 
 const TIME_AFTER_DAY =
-  /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-][01]\d:[0-5]\d)?$/;
+  /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d(?::[0-5]\d(?:\.\d+)?)?(?:Z|[+-][01]\d:?[0-5]\d)?$/;
 const isInstant = (text) =>
   typeof text === 'string' && isRealDay(text.slice(0, 10)) && TIME_AFTER_DAY.test(text);
 

@@ -60,7 +60,7 @@ test.each([
   [
     'an impossible date',
     { activities: [{ ...judo, startDate: '2027-02-31' }] },
-    'That backup has an impossible date: "2027-02-31" at activities.0.startDate.',
+    'That backup has an impossible date: "2027-02-31" at activities.0.startDate. Dates are written like 2027-01-31.',
   ],
 ])('a file with %s gets a message that names the cause', async (_, lists, message) => {
   await pickInSettings(fileOf(lists));

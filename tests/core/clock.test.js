@@ -10,6 +10,12 @@ test('a session turns into a stored miss at midnight, with the app left open', a
   expect(phone.storage.values.get('sessions')).toContain('2027-01-05');
 });
 
+test('weeks spent in the background are caught up on return', async () => {
+  const phone = await phoneWith({ activities: [aWeeklyActivity()] }, '2027-01-04');
+  await phone.goTo('2027-01-16');
+  expect(missedDays(phone)).toEqual(['2027-01-05', '2027-01-12']);
+});
+
 test('a session that runs past midnight is missed when it ends', async () => {
   const schedule = [aSlot({ startTime: '23:00', durationMin: 120 })];
   const phone = await phoneWith(

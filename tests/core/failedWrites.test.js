@@ -148,3 +148,10 @@ test('automatic misses that could not be stored are stored once writing works ag
   await phone.comeToForeground();
   expect(phone.storage.values.get('sessions')).toContain('2027-01-05');
 });
+
+test('a restore that fails once puts the old household back by itself', async () => {
+  const phone = await phoneWith(FAMILY);
+  Object.assign(phone.storage, { writes: [], rejects: FAULTS['one write fails'](4) });
+  await phone.core.backups.restore(completeLists()).catch(() => {});
+  expect((await phone.launch()).household.members).toEqual(FAMILY.members);
+});

@@ -66,11 +66,10 @@ function movesOn(phone, choice) {
   ];
 }
 
-const MOVE_COUNT = 17;
-const runs = fc.array(
-  fc.record({ move: fc.nat(MOVE_COUNT - 1), choice: fc.nat(20), pause: fc.nat(40) }),
-  { minLength: 10, maxLength: 30 },
-);
+const runs = fc.array(fc.record({ move: fc.nat(), choice: fc.nat(20), pause: fc.nat(40) }), {
+  minLength: 10,
+  maxLength: 30,
+});
 
 function unlessRefusal(error) {
   if (!(error instanceof Refusal)) throw error;
@@ -82,7 +81,8 @@ function afterAnyRun(check) {
     const phone = await phoneWith(FAMILY);
     const started = [];
     for (const { move, choice, pause } of steps) {
-      started.push(movesOn(phone, choice)[move]().catch(unlessRefusal));
+      const moves = movesOn(phone, choice);
+      started.push(moves[move % moves.length]().catch(unlessRefusal));
       for (let step = 0; step < pause; step += 1) await null;
     }
     await Promise.all([...started, phone.idle()]);
