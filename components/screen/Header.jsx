@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -64,7 +64,7 @@ export default function SheetFrame({ title, onClose, footer, children }) {
       >
         <View style={[styles.handle, { backgroundColor: palette.outline }]} />
         <View style={styles.heading}>
-          <Text variant="title" accessibilityRole="header" style={styles.title}>
+          <Text variant="title" accessibilityRole="header" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
