@@ -20,6 +20,18 @@ test.each(['00:00', '23:59'])('%s belongs to its local day', (time) => {
   expect(toDay(at(`2027-03-01 ${time}`))).toBe('2027-03-01');
 });
 
+test.each(['America/Sao_Paulo', 'Europe/Athens'])(
+  '1 Mar picked in %s is stored and reopened as 1 Mar',
+  (zone) => {
+    travelTo(zone);
+    const stored = [0, 23].map((hour) => toDay(new Date(2027, 2, 1, hour, 30)));
+    expect(stored.map((day) => toDate(day).toDateString())).toEqual([
+      'Mon Mar 01 2027',
+      'Mon Mar 01 2027',
+    ]);
+  },
+);
+
 test('a day whose midnight is skipped is still that day', () => {
   travelTo('America/Santiago');
   expect(toDay(toDate('2027-09-05', '00:00'))).toBe('2027-09-05');
