@@ -1,7 +1,7 @@
 import { LAST_DAY, MAX_ACTIVITIES } from '../constants/limits';
 import { pastPausesAfter, putActivity } from './activities';
 import { hasSchedule } from './activityStatus';
-import { addDays, isWithin, latest, momentAt, toDay } from './days';
+import { addDays, earliest, isWithin, latest, momentAt, toDay } from './days';
 import { requireValid } from './fields';
 import { keepOnly, requireById } from './household';
 import { pastPricesAfter } from './prices';
@@ -62,7 +62,7 @@ function countedFromToday(before, activity, today) {
   return {
     ...activity,
     sessionsFrom,
-    trackedFrom: latest(before.startDate, before.trackedFrom),
+    trackedFrom: earliest(today, latest(before.startDate, before.trackedFrom)),
     pastPauses: pastPausesAfter(before, before.endDate && addDays(before.endDate, 1), today),
   };
 }

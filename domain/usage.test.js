@@ -65,3 +65,13 @@ describe('an activity that started long before it was entered', () => {
     ).toBe(1000);
   });
 });
+
+test('a future start that is moved into the past costs from the day it counts from', () => {
+  const swimming = new Scenario(
+    daysAgo(5),
+    aWeeklyActivity({ startDate: '2027-09-01', costAmount: 30 }),
+  )
+    .edit({ startDate: '2026-09-01' }, { countFromToday: true })
+    .goTo(`${TODAY} 17:00`);
+  expect(costToday(swimming.mark(TODAY, 'attended'))).toBe(600);
+});
