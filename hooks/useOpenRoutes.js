@@ -3,7 +3,7 @@ import { isTab } from '../constants/tabs';
 
 // The drawer has a history but no stack. The last tab in that history and the screens opened since
 // are what a stack would hold.
-function openRouteNames({ history, routes }) {
+export function openRouteNames({ history, routes }) {
   const names = history
     .filter(({ type }) => type === 'route')
     .map(({ key }) => routes.find((route) => route.key === key).name);

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { findById } from '../domain/household';
 import { useCore, useNow } from '../hooks/useCore';
 import { useHasOpenSheet } from '../hooks/useLayers';
+import { openRouteNames } from '../hooks/useOpenRoutes';
 
 function useReminderTaps() {
   const navigation = useNavigation();
@@ -28,7 +29,8 @@ function useZoneChanges() {
   const now = useNow();
   const hasOpenSheet = useHasOpenSheet();
   useEffect(() => {
-    const isEditing = hasOpenSheet || navigation.getCurrentRoute()?.name === 'ActivityEditor';
+    const isEditing =
+      hasOpenSheet || openRouteNames(navigation.getRootState()).includes('ActivityEditor');
     if (!isEditing) restartIfZoneChanged();
   }, [navigation, restartIfZoneChanged, now, hasOpenSheet]);
 }

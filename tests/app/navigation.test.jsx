@@ -116,6 +116,19 @@ describe('after a change of time zone', () => {
     expect(restartApp).toHaveBeenCalledTimes(1);
   });
 
+  test('the restart waits while a form lies under the Paywall', async () => {
+    const restartApp = jest.fn();
+    const { entitlements } = await openWith({}, '2027-01-10', ({ clock }) =>
+      Object.assign(clock, { restartApp }),
+    );
+    await startActivity();
+    entitlements.setState('lapsed');
+    await returnToApp();
+    await tap('Save');
+    await landInLosAngeles();
+    expect(restartApp).not.toHaveBeenCalled();
+  });
+
   test('the restart waits while a form is open', async () => {
     const restartApp = await openRestartable();
     await startActivity();
