@@ -1,4 +1,4 @@
-import { canEnd, statusOn } from './activityStatus';
+import { canEnd, isActive } from './activityStatus';
 import { openRenewal } from './billing';
 import { addDays, toDay } from './days';
 import { put, requireById, without } from './household';
@@ -17,7 +17,7 @@ export function pastPausesAfter({ pastPauses }, from, today) {
 
 export function pauseActivity(household, id, { now }) {
   const activity = requireById(household.activities, id);
-  if (statusOn(activity, toDay(now)) !== 'active') return household;
+  if (!isActive(activity, toDay(now))) return household;
   return putActivity(household, { ...activity, status: 'paused', pausedOn: toDay(now) }, now);
 }
 
@@ -58,3 +58,5 @@ export function withNotificationIds(household, ids) {
   );
   return { ...household, activities };
 }
+
+export const withoutNotificationId = ({ notificationId, ...activity }) => activity;

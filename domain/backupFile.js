@@ -1,3 +1,4 @@
+import { withoutNotificationId } from './activities';
 import { toDay } from './days';
 import { toLists } from './household';
 import { Refusal } from './Refusal';
@@ -9,7 +10,7 @@ export function toBackupText(household) {
   const file = {
     schemaVersion: SCHEMA_VERSION,
     ...toLists(household),
-    activities: household.activities.map(({ notificationId, ...activity }) => activity),
+    activities: household.activities.map(withoutNotificationId),
   };
   return JSON.stringify(file, null, 2);
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { withoutNotificationId } from '../domain/activities';
 import { createBackups } from './createBackups';
 import { createHouseholdStore } from './createHouseholdStore';
 import { createPlan } from './createPlan';
@@ -9,7 +10,7 @@ import { createReminders } from './createReminders';
 /** All that decides when reminders come and what they say. */
 function reminderInputs({ status, household: { members, activities, settings } }) {
   // Storing a notification's id is the end of one reschedule, and must not start the next.
-  const withoutIds = activities.map(({ notificationId, ...activity }) => activity);
+  const withoutIds = activities.map(withoutNotificationId);
   return JSON.stringify([
     status,
     members,
@@ -47,11 +48,13 @@ export function createCore(services) {
     return store.keepUp();
   }
 
+  const tickAndReschedule = () => Promise.all([onTick(), reminders.reschedule()]);
+
   async function onForeground() {
     const latestRegion = region.read();
     if (!shallow(latestRegion, phone.getState().region)) phone.setState({ region: latestRegion });
     if (store.state.getState().status === 'ready') plan.refresh();
-    await Promise.all([onTick(), reminders.reschedule()]);
+    await tickAndReschedule();
   }
 
   function onStoreChange(state, previous) {
@@ -76,7 +79,7 @@ export function createCore(services) {
         store.state.subscribe(onStoreChange),
         clock.onTick(onTick),
         appState.onForeground(onForeground),
-        notifier.onFired(() => Promise.all([onTick(), reminders.reschedule()])),
+        notifier.onFired(tickAndReschedule),
       ];
       store.load();
       // In the queue, so a lapsed plan is known before any edit has its turn.

@@ -78,7 +78,8 @@ export function createHouseholdStore({ services, enqueue, plan }) {
   }
 
   async function keepSafetyCopyFresh() {
-    if (disk.stored()) await safetyCopy.keepFresh(disk.stored());
+    const stored = disk.stored();
+    if (stored) await safetyCopy.keepFresh(stored);
   }
 
   async function keepUp() {
@@ -111,7 +112,8 @@ export function createHouseholdStore({ services, enqueue, plan }) {
     // Recovering from lost or corrupt data never needs a plan.
     if (isReady()) plan.requireActive();
     const household = admitImport(lists, clock.now());
-    if (disk.stored()) await safetyCopy.write(disk.stored());
+    const stored = disk.stored();
+    if (stored) await safetyCopy.write(stored);
     await disk.replace(household);
     showSettled(household);
     await disk.catchUp(current());

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
+import { planKind } from '../domain/planKind';
 import { Refusal } from '../domain/Refusal';
 import { ENTITLEMENT_KEY } from './storedFormat';
 
@@ -60,7 +61,7 @@ export function createPlan({ services: { entitlements, storage, clock }, enqueue
 
     /** The one check that locks editing. Only a definite "lapsed" does. */
     requireActive() {
-      if (state.getState().entitlement?.active === false) throw new Refusal('planLapsed');
+      if (planKind(state.getState().entitlement) === 'lapsed') throw new Refusal('planLapsed');
     },
 
     /** If the store does not answer, the cached answer stands. */

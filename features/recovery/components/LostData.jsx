@@ -1,10 +1,9 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EraseSheet from '../../../components/backup/EraseSheet';
-import { useRestore } from '../../../components/backup/useRestore';
+import RestoreRow from '../../../components/backup/RestoreRow';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Row from '../../../components/Row';
@@ -41,7 +40,6 @@ function SafetyCopyCard({ savedAt, lists }) {
 export default function LostData({ title, line }) {
   const { t } = useTranslation();
   const safetyCopy = useSafetyCopy();
-  const { pickBackup, isPicking, restoreSheet } = useRestore();
   const [isErasing, setIsErasing] = useState(false);
 
   return (
@@ -55,14 +53,8 @@ export default function LostData({ title, line }) {
     >
       {safetyCopy && <SafetyCopyCard {...safetyCopy} />}
       <Card>
-        <Row
-          icon={ArchiveRestore}
-          label={t('restore.action')}
-          busy={isPicking}
-          onPress={pickBackup}
-        />
+        <RestoreRow />
       </Card>
-      {restoreSheet}
       {isErasing && <EraseSheet onClose={() => setIsErasing(false)} />}
     </ProblemPage>
   );

@@ -1,10 +1,8 @@
-import Archive from 'lucide-react-native/icons/archive';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
+import BackUpRow from '../../../components/backup/BackUpRow';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Row from '../../../components/Row';
-import { useBackUp } from '../../../hooks/useBackUp';
 import { useLoadStatus } from '../../../hooks/useCore';
 import ProblemPage from '../components/ProblemPage';
 
@@ -12,7 +10,6 @@ import ProblemPage from '../components/ProblemPage';
 export default function CrashScreen({ onRestart }) {
   const { t } = useTranslation();
   const hasHousehold = useLoadStatus() === 'ready';
-  const { backUp, isBusy } = useBackUp();
 
   return (
     <ProblemPage
@@ -23,7 +20,7 @@ export default function CrashScreen({ onRestart }) {
     >
       {hasHousehold && (
         <Card>
-          <Row icon={Archive} label={t('backup.action')} busy={isBusy} onPress={backUp} />
+          <BackUpRow />
         </Card>
       )}
     </ProblemPage>

@@ -2,29 +2,18 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../../../components/Button';
+import DecisionButton from '../../../../components/activities/DecisionButton';
 import MemberDisc from '../../../../components/members/MemberDisc';
 import Text from '../../../../components/Text';
 import { statusOn } from '../../../../domain/activityStatus';
 import { memberOf } from '../../../../domain/household';
 import { useHousehold, useToday } from '../../../../hooks/useCore';
-import { useDecide } from '../../../../hooks/useDecide';
 
 /** Whose activity it is and its status, with the button that pauses or resumes it. */
 export default function ActivityOwner({ activity, offersPause }) {
   const { t } = useTranslation();
-  const decide = useDecide();
   const member = memberOf(useHousehold(), activity);
   const status = statusOn(activity, useToday());
-  const buttonFor = (decision, icon) => (
-    <Button
-      small
-      kind="soft"
-      icon={icon}
-      label={t(`decisions.${decision}.label`)}
-      onPress={() => decide(activity, decision)}
-    />
-  );
 
   return (
     <View style={styles.line}>
@@ -37,8 +26,10 @@ export default function ActivityOwner({ activity, offersPause }) {
           </Text>
         </View>
       </View>
-      {status === 'active' && offersPause && buttonFor('pause', Pause)}
-      {status === 'paused' && buttonFor('resume', Play)}
+      {status === 'active' && offersPause && (
+        <DecisionButton activity={activity} decision="pause" icon={Pause} />
+      )}
+      {status === 'paused' && <DecisionButton activity={activity} decision="resume" icon={Play} />}
     </View>
   );
 }
